@@ -1,0 +1,1 @@
+module.exports = require('@liftbar/config/eslint.config');
