@@ -1,6 +1,7 @@
 export * from './advertisement';
 export { sameBytes, toSeconds, type RandomBytes } from './bytes';
 export * from './command';
+export * from './credential';
 export * from './grant';
 export * from './pairing';
 export * from './result';

@@ -7,7 +7,9 @@ export interface Sighting extends Advertisement {
 }
 
 export type RadioFault =
-  /** The link went away, or never came up. */
+  /** The link never came up, perhaps because another phone has the unit. */
+  | 'unreachable'
+  /** The link came up and went away. */
   | 'dropped'
   | 'timeout'
   /** Bluetooth is off, denied or missing. */
