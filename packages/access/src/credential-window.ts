@@ -15,7 +15,9 @@ export function credentialWindow(terms: Terms, now: number) {
   return notBefore < expiresAt ? { notBefore, expiresAt } : null;
 }
 
-export const heldUntil = ({ offlineUntil }: Membership) =>
+export const heldUntil = ({
+  offlineUntil,
+}: Pick<Membership, 'offlineUntil'>) =>
   offlineUntil ? Date.parse(offlineUntil) : -Infinity;
 
 /**

@@ -82,6 +82,7 @@ export type MemberPatch = z.infer<typeof memberPatchSchema>;
 
 export const memberQuerySchema = z.object({
   q: textSchema.trim().toLowerCase().max(254).optional(),
+  id: idSchema.optional(),
   guests: z.literal('mine').optional(),
   cursor: z.string().optional(),
 });

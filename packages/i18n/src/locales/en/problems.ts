@@ -16,6 +16,7 @@ export const invalid = {
   autoClose: 'Use a whole number from {{min}} to {{max}} seconds.',
   bytes: 'Must be {{length}} bytes in base64.',
   cursor: 'Use the nextCursor of the previous page.',
+  path: 'The address has a broken % escape.',
   noChange: 'Name at least one field to change.',
   endInPast: 'The end is in the past.',
   endBeforeStart: 'The end must come after the start.',
@@ -59,6 +60,8 @@ export const refusal = {
   guestGates: 'A guest can have only gates that their host has.',
   guestLimit:
     'You have {{limit}} of {{limit}} guests. Revoke one to invite another.',
+  hostOverLimit:
+    'This would leave a User with more than {{limit}} guests. Remove some of them first.',
   alreadyMember: 'This person is already a member.',
   moduleClaimed: 'This module is already paired with a gate.',
   pairingLapsed: 'This pairing has lapsed. Start it again.',
@@ -71,6 +74,7 @@ export const refusal = {
   tooLarge: 'The request is larger than {{limit}}.',
   tooMany: 'Too many attempts. Try again in {{wait}}.',
   limitReached: {
+    invitations: 'One account can invite {{limit}} people a day at most.',
     sites: 'One account can create {{limit}} sites at most.',
     gates: 'A site can have {{limit}} gates at most.',
   },

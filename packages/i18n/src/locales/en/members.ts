@@ -1,0 +1,112 @@
+export const memberState = {
+  invited: 'Invited',
+  active: 'Active',
+  suspended: 'Suspended',
+  expired: 'Expired',
+  revoked: 'Removed',
+  notStarted: 'Not started',
+  switchedOff: 'Switched off',
+} as const;
+
+export const takeAccess = {
+  suspend: {
+    label: 'Suspend',
+    question: 'Suspend {{email}}?',
+    done: 'Member suspended',
+  },
+  remove: {
+    label: 'Remove member',
+    question: 'Remove {{email}}?',
+    done: 'Member removed',
+  },
+  revoke: {
+    label: 'Revoke',
+    question: 'Revoke {{email}}?',
+    done: 'Guest revoked',
+  },
+} as const;
+
+export const members = {
+  title: 'Members',
+  search: 'Search by e-mail',
+  noMatch: 'Nobody matches',
+  noMatchText: 'Check the spelling, or try part of the address.',
+  readOnly:
+    'As an Operator you see the site’s managers, and cannot change them.',
+  add: 'Add member',
+  newTitle: 'New member',
+  editTitle: 'Member',
+  invited: 'Invitation sent',
+  role: 'Role',
+  roleHint: {
+    owner: 'Can do everything, and delete the site.',
+    admin: 'Manages members and gates.',
+    operator: 'Pairs, configures, opens and removes gates.',
+    user: 'Opens gates and invites up to 5 guests.',
+    temporary: 'Only opens gates, for a limited time.',
+  },
+  endDate: 'End date',
+  noEnd: 'No end date',
+  until: 'Until {{when}}',
+  ended: 'Ended {{when}}',
+  fromUntil: 'From {{from}} until {{when}}',
+  whileAllowed: 'While the host allows',
+  gates: 'Gates',
+  allGates: 'All gates',
+  reinstate: 'Reinstate',
+  reinstated: 'Member reinstated',
+  guestsExpire: 'Their guests lose access too.',
+  offlineReach: 'Their phone may still open gates offline until {{when}}.',
+  noOfflineReach: 'Their phone holds nothing that opens a gate.',
+} as const;
+
+export const guests = {
+  title: 'My guests',
+  counter: '{{used}} of {{limit}} guests',
+  count_one: '{{count}} guest',
+  count_other: '{{count}} guests',
+  countMore: 'More than {{used}} guests',
+  empty: 'No guests yet',
+  emptyText: 'Invite a visitor to let them open the gates for a while.',
+  invite: 'Invite guest',
+  newTitle: 'New guest',
+  send: 'Send invitation',
+  mode: 'Access',
+  window: 'Fixed window',
+  windowHint: 'From a start to an end, 30 days at most',
+  whileAllowed: 'While I allow',
+  whileAllowedHint: 'Until you switch it off',
+  starts: 'Starts',
+  now: 'Now',
+  ends: 'Ends',
+  accessOn: 'Access on',
+  switchedOn: 'Access switched on',
+  switchedOff: 'Access switched off',
+} as const;
+
+export const listImport = {
+  export: 'Export template',
+  pick: 'Import list',
+  title: 'Import preview',
+  chooseSite: 'Which site is this list for?',
+  noFile:
+    'Choose “Import list” under Members, or share a CSV file with Liftbar.',
+  unreadable: 'The file could not be read. Choose it again with “Import list”.',
+  refused: 'This list cannot be imported',
+  validRows_one: '{{count}} valid row',
+  validRows_other: '{{count}} valid rows',
+  errors_one: '{{count}} error',
+  errors_other: '{{count}} errors',
+  skipped: 'Rows with an error are left out.',
+  line: 'Line {{line}}',
+  valid: 'Valid',
+  error: 'Error',
+  noEmail: 'No e-mail',
+  empty: 'This list has no rows',
+  emptyText:
+    'Fill in one row for each person below the header, then import it again.',
+  add_one: 'Add {{count}} member',
+  add_other: 'Add {{count}} members',
+  added_one: '{{count}} member added',
+  added_other: '{{count}} members added',
+} as const;
