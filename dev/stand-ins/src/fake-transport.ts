@@ -82,5 +82,5 @@ export function createFakeTransport(inRange: () => SimulatedModule[]) {
       links.delete(deviceId);
     },
   };
-  return { ...transport, mishaps, links };
+  return { ...transport, sightings, mishaps, links };
 }
