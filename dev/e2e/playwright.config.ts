@@ -11,6 +11,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     viewport: { width: 1280, height: 900 },
+    timezoneId: 'UTC',
     actionTimeout: 20_000,
     launchOptions: { executablePath: chromiumPath() },
     screenshot: 'only-on-failure',

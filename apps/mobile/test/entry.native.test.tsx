@@ -58,6 +58,17 @@ jest.mock('@liftbar/api-client', () => ({
   createHttpClient: ({ auth }) => mockSite.server.createApi(auth),
 }));
 
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: (path) => `liftbar://${path}`,
+}));
+// Only Metro has require.context.
+jest.mock('../components/shell/routes', () => ({
+  routes: jest
+    .requireActual('expo-router/testing-library')
+    .getMockContext('app'),
+}));
+
 jest.useFakeTimers();
 
 test('the production entry signs in, refreshes in the background and opens a gate', async () => {

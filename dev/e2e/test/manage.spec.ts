@@ -40,12 +40,22 @@ test('a member is added, changed, suspended, reinstated and removed', async ({
   await phone.choose('Role', 'User');
   await phone.choose('Gates', 'All gates');
   await phone.confirm('Done');
+  await phone.tap(/^End date/);
+  await phone.confirm('20');
+  await phone.confirm('Done');
   await phone.tap('Save changes');
-  await expect.poll(stored).toMatchObject({ role: 'user', allGates: true });
+  await expect
+    .poll(stored)
+    .toMatchObject({
+      role: 'user',
+      allGates: true,
+      validUntil: expect.stringContaining('-21T00:00'),
+    });
   await phone.tap(/^Suspend:/);
   await phone.confirm('Suspend');
   await phone.tap('Reinstate');
   await phone.toast('Member reinstated');
+  await expect(phone.button('Save changes')).toBeDisabled();
   await phone.tap(/^Remove member/);
   await phone.confirm('Remove member');
   await phone.sees('Nobody matches');

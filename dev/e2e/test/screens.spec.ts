@@ -34,10 +34,11 @@ async function inspect({ page, app, sees }, name, text) {
   if (text) await sees(text);
   const { width } = page.viewportSize();
   const toastIsSettled = () =>
-    !document.querySelector('[role=status]') ||
-    getComputedStyle(
-      document.querySelector('[data-testid=toastAnimatedContainer]')
-    ).opacity === '1';
+    [...document.querySelectorAll('[role=status]')].every(
+      (toast) =>
+        toast.getBoundingClientRect().top > 4 &&
+        getComputedStyle(toast.parentElement).opacity === '1'
+    );
   await page.waitForFunction(toastIsSettled);
   await page.screenshot({
     path: `test-results/screens/${width}-${name}.png`,
@@ -109,7 +110,7 @@ for (const viewport of [
       await inspect(phone, 'home-opened-offline', 'Opened');
       await phone.setSwitch('Airplane mode', false);
       await site.api.changeMember(site.id, user.id, { state: 'suspended' });
-      await phone.refresh();
+      await phone.page.reload();
       await phone.sees(/is suspended/);
       await phone.tap(`Open ${GATE}`);
       await inspect(phone, 'home-suspended', 'Access expired');

@@ -6,9 +6,8 @@ import type { Ports } from '../../lib/ports';
 import { RuntimeContext } from '../../lib/session/hooks';
 import { runtimeOf } from '../../lib/session/runtime';
 import { Frame } from './Frame';
+import { routes } from './routes';
 import { Screen } from './Screen';
-
-const routes = require.context('../../app');
 
 export function App({ ports }: { ports: Ports }) {
   const runtime = runtimeOf(ports);

@@ -15,7 +15,7 @@ const TAPS_PER_RUN = 25;
 
 const rarely = (arbitrary, usual) =>
   fc.oneof(
-    { weight: 5, arbitrary: fc.constant(usual) },
+    { weight: 9, arbitrary: fc.constant(usual) },
     { weight: 1, arbitrary }
   );
 
@@ -52,7 +52,7 @@ const tap = fc.record({
   moduleClockError: rarely(fc.constantFrom(-9000, -100, 0, 100, 9000), null),
   restart: rarely(fc.constantFrom('app', 'module'), null),
   killAfter: rarely(fc.integer({ min: 0, max: 900 }), null),
-  mishaps: fc.array(mishap, { maxLength: 3 }),
+  mishaps: fc.array(mishap, { maxLength: 4 }),
 });
 
 /** Notes the tap id of every open frame that the phone writes. */

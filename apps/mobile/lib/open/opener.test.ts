@@ -110,6 +110,7 @@ describe('expiry', () => {
     const world = await arrive();
     world.gate.keyVersion = world.unit.flash.settings.minKeyVersion = 2;
     expect(await world.tap()).toMatchObject(OPENED);
+    await pass(2000);
     world.unit.flash.settings.minKeyVersion = 3;
     world.member.state = 'suspended';
     expect(await world.tap()).toMatchObject({

@@ -37,6 +37,8 @@ interface SessionState {
   /** `unreadable`: storage failed, which is not the same as being signed out. */
   status: 'starting' | 'unreadable' | 'signedOut' | 'signedIn';
   signedIn?: SignedIn;
+  /** The sign-in came from storage, not from the Sign-in screen. */
+  returning?: boolean;
   /** The server ended the sign-in, not the person. */
   lapsed?: boolean;
 }
@@ -64,12 +66,12 @@ function createRuntime(ports: Ports) {
     await Promise.all([signedIn.access.wipe(), forgetSession()]);
   }
 
-  async function enter(session: Session) {
+  async function enter(session: Session, returning = false) {
     const opening: Promise<SignedIn> = openAccount(phone, session, async () =>
       leave(await opening, true)
     );
     const signedIn = await opening;
-    show({ status: 'signedIn', signedIn });
+    show({ status: 'signedIn', signedIn, returning });
     return signedIn;
   }
 
@@ -79,7 +81,7 @@ function createRuntime(ports: Ports) {
         secretRecords.read(STORED.session, sessionSchema),
         records.has(STORED.signedIn),
       ]);
-      if (session && isOurs) return void (await enter(session));
+      if (session && isOurs) return void (await enter(session, true));
       // iOS keeps secrets after an uninstall; a new install must not use them.
       if (session)
         await Promise.all([

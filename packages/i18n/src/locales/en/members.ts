@@ -55,7 +55,7 @@ export const members = {
   allGates: 'All gates',
   reinstate: 'Reinstate',
   reinstated: 'Member reinstated',
-  guestsExpire: 'Their guests lose access too.',
+  guestsExpire: 'Any guests of theirs lose access too.',
   offlineReach: 'Their phone may still open gates offline until {{when}}.',
   noOfflineReach: 'Their phone holds nothing that opens a gate.',
 } as const;
