@@ -1,7 +1,6 @@
 import { administer } from '@liftbar/stand-ins/database';
 import { startMailCatcher } from '@liftbar/stand-ins/mail-catcher';
 import { spawnServer } from '@liftbar/stand-ins/server-process';
-import { Client } from 'pg';
 import { clearOldRecords } from '../src/jobs/housekeeping';
 import { sendDueInvitations } from '../src/mail/invitations';
 import { DAY, MINUTE } from '../src/time';
@@ -20,23 +19,17 @@ import {
 
 const world = useServer();
 
-/** Holds a request just after its bulk insert, at the foreign key to a table. */
-async function stall(table, send) {
-  const blocker = new Client(world.database.url).on('error', () => {});
-  await blocker.connect();
-  await blocker.query(`begin; lock table ${table} in exclusive mode`);
-  const answer = send().catch(() => 'no answer');
-  const waiting = `select 1 from pg_stat_activity where datname = current_database()
-    and wait_event_type = 'Lock' and query like '%json_to_recordset%'`;
-  await until(async () => (await world.sql(waiting)).length > 0);
-  return { answer, release: () => blocker.end() };
-}
+const spawned = [];
+afterEach(() =>
+  Promise.all(spawned.splice(0).map((server) => server.stop('SIGKILL')))
+);
 
 async function separateServer(options) {
   const [server, site] = await Promise.all([
     spawnServer(world.settings, options),
     world.site(),
   ]);
+  spawned.push(server);
   return { server, site, call: caller(server.url, site.owner.token) };
 }
 
@@ -59,7 +52,7 @@ test.each([
 test('killed in an import, it keeps what it acknowledged and no half', async () => {
   const { server, site, call } = await separateServer();
   await ok(call(`POST ${site.path}/import`, listOf(3)));
-  const { answer, release } = await stall('accounts', () =>
+  const { answer, release } = await world.stall('accounts', () =>
     call(`POST ${site.path}/import`, listOf(500))
   );
   await server.stop('SIGKILL');
@@ -78,7 +71,7 @@ test('killed in an upload, it takes the same events again', async () => {
   const gate = await site.pair();
   const events = [eventAt(gate), eventAt(gate, { revision: 1 })];
   await ok(call('POST /events', { events: [events[0]] }));
-  const { release } = await stall('gates', () =>
+  const { release } = await world.stall('gates', () =>
     call('POST /events', { events })
   );
   await server.stop('SIGKILL');
@@ -93,7 +86,7 @@ test('on SIGTERM it finishes open requests', async () => {
   const { server, site, call } = await separateServer({
     onLog: (line) => (log += line),
   });
-  const { answer, release } = await stall('accounts', () =>
+  const { answer, release } = await world.stall('accounts', () =>
     call(`POST ${site.path}/import`, listOf(2))
   );
   const exitCode = server.stop();
@@ -134,7 +127,7 @@ test('with its database cut off it answers 503, and recovers', async () => {
   const { owner, path } = await world.site();
   const invite = () => owner.call(`POST ${path}/members`, guestFields());
   const { name } = world.database;
-  const { answer } = await stall('accounts', invite);
+  const { answer } = await world.stall('accounts', invite);
   await administer(`alter database ${name} allow_connections false`);
   await administer(`select pg_terminate_backend(pid, 5000) from pg_stat_activity
     where datname = '${name}' order by wait_event_type = 'Lock' desc`);

@@ -5,6 +5,7 @@ import { createScratchDatabase, runSql } from '@liftbar/stand-ins/database';
 import { startMailCatcher } from '@liftbar/stand-ins/mail-catcher';
 import { localSettings } from '@liftbar/stand-ins/server-process';
 import { SimulatedModule } from '@liftbar/stand-ins/simulated-module';
+import { Client } from 'pg';
 import { pino } from 'pino';
 import { startSession } from '../src/auth/sessions';
 import { startServer } from '../src/server';
@@ -95,6 +96,26 @@ export function useServer() {
     now: () => Date.now() + world.skew,
     inHours: (hours) => iso(world.now() + hours * HOUR),
     sql: (text, values) => runSql(world.database.url, text, values),
+
+    untilWaiting: (queryPart) =>
+      until(async () => {
+        const waiting = await world.sql(
+          `select 1 from pg_stat_activity where datname = current_database()
+           and wait_event_type = 'Lock' and strpos(query, $1) > 0`,
+          [queryPart]
+        );
+        return waiting.length > 0;
+      }),
+
+    /** Holds a request where it first locks, or refers to, a row of the table. */
+    async stall(table, send) {
+      const blocker = new Client(world.database.url).on('error', () => {});
+      await blocker.connect();
+      await blocker.query(`begin; lock table ${table} in exclusive mode`);
+      const answer = send().catch(() => 'no answer');
+      await world.untilWaiting('');
+      return { answer, release: () => blocker.end() };
+    },
 
     async person(email = newEmail()) {
       const session = await startSession(world.server.context, email);

@@ -44,13 +44,11 @@ test('a member is added, changed, suspended, reinstated and removed', async ({
   await phone.confirm('20');
   await phone.confirm('Done');
   await phone.tap('Save changes');
-  await expect
-    .poll(stored)
-    .toMatchObject({
-      role: 'user',
-      allGates: true,
-      validUntil: expect.stringContaining('-21T00:00'),
-    });
+  await expect.poll(stored).toMatchObject({
+    role: 'user',
+    allGates: true,
+    validUntil: expect.stringContaining('-21T00:00'),
+  });
   await phone.tap(/^Suspend:/);
   await phone.confirm('Suspend');
   await phone.tap('Reinstate');

@@ -134,6 +134,20 @@ test('a refresh that races a removal never outlives the bar', async () => {
   ]).toEqual(['revoked']);
 });
 
+test('a refresh that waits behind a change is issued under that change', async () => {
+  const user = await site.join('user');
+  const guest = await site.join('temporary', {}, user);
+  await user.credentials();
+  // The change stops at its bump, having already passed over the guest.
+  const change = await world.stall('gates', () =>
+    owner.call(`PATCH ${user.path}`, { gateIds: [] })
+  );
+  const refresh = guest.credentials();
+  await world.untilWaiting('offline_until >=');
+  await change.release();
+  expect(await refresh).toEqual([]);
+});
+
 test('a 47th bar drops the oldest, whose member stays out', async () => {
   const held = [];
   for (let count = 0; count < 47; count += 1) {

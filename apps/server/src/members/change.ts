@@ -20,6 +20,7 @@ import { expireGuestsOf } from './expiry';
 import {
   currentGuests,
   effectiveMember,
+  isGuestOf,
   isListed,
   memberColumns,
   selectMembers,
@@ -68,7 +69,12 @@ async function applyChange(
   fields: Partial<typeof memberships.$inferInsert>
 ) {
   const { db, actor, now } = scope;
-  const guests = await currentGuests(db, target).for('no key update');
+  // Written, not just locked, so that a guest's racing refresh reads again.
+  const guests = await db
+    .update(memberships)
+    .set({ updatedAt: iso(now) })
+    .where(isGuestOf(target))
+    .returning(memberColumns);
   const saved = onlyRow(
     await db
       .update(memberships)

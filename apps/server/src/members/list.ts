@@ -24,6 +24,13 @@ function visibleTo({ actor, now }: SiteScope, query: MemberQuery) {
     : inArray(role, MANAGER_ROLES);
 }
 
+/** As a subquery, the search reads the index alone, and not every member's row. */
+const emailContains = ({ site }: SiteScope, text: string) => sql`
+  ${memberships.inviteEmail} in (
+    select invite_email from ${memberships}
+    where site_id = ${site.id} and ${isListed}
+      and invite_email like ${`%${text.replace(/[\\%_]/g, '\\$&')}%`})`;
+
 export async function listMembers(
   scope: SiteScope,
   query: MemberQuery
@@ -38,7 +45,7 @@ export async function listMembers(
         visibleTo(scope, query),
         after ? gt(inviteEmail, after) : undefined,
         query.id ? eq(memberships.id, query.id) : undefined,
-        query.q ? sql`strpos(${inviteEmail}, ${query.q}) > 0` : undefined
+        query.q ? emailContains(scope, query.q) : undefined
       )
     )
     .orderBy(inviteEmail)

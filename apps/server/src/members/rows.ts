@@ -22,11 +22,11 @@ export const isCurrent = inArray(memberships.state, CURRENT_STATES);
 export const selectMembers = (db: Queries) =>
   db.select(memberWithHost).from(memberships).leftJoin(hosts, isHostOfMember);
 
+export const isGuestOf = (host: { id: string }) =>
+  and(isCurrent, eq(hostId, host.id));
+
 export const currentGuests = (db: Queries, host: { id: string }) =>
-  db
-    .select(memberColumns)
-    .from(memberships)
-    .where(and(eq(hostId, host.id), isCurrent));
+  db.select(memberColumns).from(memberships).where(isGuestOf(host));
 
 /** A stored membership as it counts now, given its host and the time. */
 export function effectiveMember<Member extends Terms>(
