@@ -14,14 +14,19 @@ export function usePages<Item>(
   ) => Promise<{ items: Item[]; nextCursor: string | null }>
 ) {
   const queries = useQueryClient();
-  const { data, error, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery(
-    {
-      queryKey,
-      queryFn: ({ pageParam }) => loadPage(pageParam),
-      initialPageParam: '',
-      getNextPageParam: (page) => page.nextCursor,
-    }
-  );
+  const {
+    data,
+    error,
+    hasNextPage,
+    isFetchingNextPage,
+    fetchNextPage,
+    refetch,
+  } = useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam }) => loadPage(pageParam),
+    initialPageParam: '',
+    getNextPageParam: (page) => page.nextCursor,
+  });
 
   // A refetch asks again for every page that is kept, one after another.
   const keepFirstPage = () =>
@@ -38,7 +43,8 @@ export function usePages<Item>(
     items: useMemo(() => data?.pages.flatMap((page) => page.items), [data]),
     error,
     hasMore: hasNextPage,
-    loadMore: () => void fetchNextPage({ cancelRefetch: false }),
+    // A list reports its end only once, so a refetch under way has to give way.
+    loadMore: () => void fetchNextPage({ cancelRefetch: !isFetchingNextPage }),
     reload() {
       keepFirstPage();
       return refetch();

@@ -1,6 +1,6 @@
 import { decodeCommand } from '@liftbar/protocol';
 import { hex } from '@scure/base';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import {
   arrive,
   HOUR,

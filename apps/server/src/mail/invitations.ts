@@ -48,39 +48,46 @@ async function claimNext({ db, now }: Context) {
   return mail;
 }
 
-function isUnknownRecipient(error: unknown) {
-  const { command, responseCode = 0 } = error as {
-    command?: string;
-    responseCode?: number;
-  };
-  return command === 'RCPT TO' && responseCode >= 500;
+/** False when it is worth another try. Fails when the mail server is away. */
+async function deliver(
+  { mailer, log }: Context,
+  mail: typeof mails.$inferSelect
+) {
+  const { inviter, siteName: site } = mail;
+  try {
+    await mailer.sendMail({
+      to: mail.recipient,
+      subject: t('mail.invitationSubject', { site }),
+      text: t('mail.invitationText', { site, inviter }),
+    });
+    return true;
+  } catch (error) {
+    const { command, responseCode } = error as {
+      command?: string;
+      responseCode?: number;
+    };
+    if (command !== 'RCPT TO' || !responseCode) throw error;
+    log.warn({ invitation: mail.id, responseCode }, 'recipient refused');
+    return responseCode >= 500;
+  }
 }
 
 export async function sendDueInvitations(
   context: Context,
   stopping: AbortSignal
 ) {
-  const { db, mailer, log } = context;
+  const { db } = context;
   const received = sharedLimit(db, 'invited', PER_RECIPIENT_A_DAY, DAY);
   while (!stopping.aborted) {
     const mail = await claimNext(context);
     if (!mail) return;
-    const { id, recipient, inviter, siteName: site } = mail;
     // A first sign-in during the inviting transaction could not see it.
-    await attachInvitations(db, recipient);
-    try {
-      if ((await received.get(recipient))?.remainingPoints !== 0) {
-        await mailer.sendMail({
-          to: recipient,
-          subject: t('mail.invitationSubject', { site }),
-          text: t('mail.invitationText', { site, inviter }),
-        });
-        await received.penalty(recipient);
-      }
-    } catch (error) {
-      if (!isUnknownRecipient(error)) throw error;
-      log.warn({ invitation: id }, 'the mail server refused a recipient');
+    await attachInvitations(db, mail.recipient);
+    const hasHadEnough =
+      (await received.get(mail.recipient))?.remainingPoints === 0;
+    if (hasHadEnough || (await deliver(context, mail))) {
+      await db.update(mails).set({ dueAt: null }).where(eq(mails.id, mail.id));
+      await received.penalty(mail.recipient);
     }
-    await db.update(mails).set({ dueAt: null }).where(eq(mails.id, id));
   }
 }
