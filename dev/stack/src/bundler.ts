@@ -8,20 +8,16 @@ import { REPOSITORY } from '@liftbar/stand-ins/server-process';
 export const WEB_PROJECT = join(REPOSITORY, 'dev/web');
 
 export const runExpo = (...args: string[]) =>
-  spawn(
-    process.execPath,
-    [require.resolve('expo/bin/cli', { paths: [WEB_PROJECT] }), ...args],
-    {
-      cwd: WEB_PROJECT,
-      env: {
-        ...process.env,
-        EXPO_OFFLINE: '1',
-        EXPO_NO_TELEMETRY: '1',
-        EXPO_UNSTABLE_HEADLESS: '1',
-      },
-      stdio: ['ignore', 'ignore', 'inherit'],
-    }
-  );
+  spawn(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
+    cwd: WEB_PROJECT,
+    env: {
+      ...process.env,
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_UNSTABLE_HEADLESS: '1',
+    },
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
 
 async function freePort() {
   const probe = createServer();

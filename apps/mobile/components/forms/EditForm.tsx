@@ -38,7 +38,7 @@ export function EditForm<Fields extends FieldValues, Values>({
     closesScreen: creates,
     onSaved() {
       created.current = creates;
-      form.reset(form.getValues());
+      form.reset(form.getValues(), { keepDirtyValues: false });
     },
     showFailure: (error) => showAtField(form, error),
   });

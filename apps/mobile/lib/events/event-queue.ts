@@ -12,8 +12,6 @@ import { STORED } from '../storage/keys';
 
 const ORDER_DIGITS = 15;
 
-export type EventQueue = ReturnType<typeof createEventQueue>;
-
 /**
  * One storage entry for each event, so adding one costs the same however many
  * wait, and a corrupt entry loses no other.

@@ -7,8 +7,6 @@ import { STORED } from '../storage/keys';
 const isFinal = (error: unknown) =>
   error instanceof ApiError && [400, 403, 404].includes(error.status);
 
-export type Removals = ReturnType<typeof createRemovals>;
-
 /** Gates whose module is wiped, but which the server has yet to remove. */
 export function createRemovals(
   phone: Phone,

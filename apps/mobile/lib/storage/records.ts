@@ -14,8 +14,6 @@ const envelopeSchema = z.object({
 export const withStorageDeadline = <Result>(pending: Promise<Result>) =>
   withDeadline(pending, DEADLINE_MS, () => new Error('Storage did not answer'));
 
-export type Records = ReturnType<typeof createRecords>;
-
 /** Versioned, validated JSON. Operations on one key apply in the order asked. */
 export function createRecords(store: KeyValueStore) {
   const inTurn = createTurns();

@@ -12,6 +12,9 @@ const DELIMITERS = [',', ';', '\t'];
 // Room for title rows. Parsing stops here, so a long file is refused quickly.
 const ROWS_READ = 2 * IMPORT_MAX_ROWS;
 
+// Empty rows count for nothing, but a million of them would hold up the server.
+const LINES_READ = 100_000;
+
 interface SheetRow {
   line: number;
   cells: string[];
@@ -19,6 +22,12 @@ interface SheetRow {
 }
 
 const refuse = (message: string) => new Refusal('invalid', message);
+
+const tooManyRows = () =>
+  new Refusal(
+    'too_large',
+    t('importProblem.tooManyRows', { limit: IMPORT_MAX_ROWS })
+  );
 
 function toText(file: Buffer) {
   // UTF-16 without a byte order mark is valid UTF-8, but full of NULs.
@@ -44,6 +53,7 @@ function filledRows(text: string, delimiter: string) {
     newline: '\n',
     step({ data, errors }, parser) {
       line += 1;
+      if (line > LINES_READ) throw tooManyRows();
       const cells = data.map((cell) => cell.trim());
       cells.length = cells.findLastIndex(Boolean) + 1;
       if (cells.length > 0)
@@ -92,12 +102,7 @@ export function readList(file: Buffer): ImportRow[] {
     throw refuse(
       t('importProblem.missingColumns', { columns: missing.join(', ') })
     );
-  if (cutShort || body.length > IMPORT_MAX_ROWS) {
-    throw new Refusal(
-      'too_large',
-      t('importProblem.tooManyRows', { limit: IMPORT_MAX_ROWS })
-    );
-  }
+  if (cutShort || body.length > IMPORT_MAX_ROWS) throw tooManyRows();
   const broken = body.find((row) => row.badQuotes);
   if (broken) throw refuse(t('importProblem.openQuote', { line: broken.line }));
 
