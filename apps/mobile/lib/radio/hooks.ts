@@ -5,7 +5,11 @@ import { usePhoneState, useRuntime } from '../session/hooks';
 
 export function useBluetooth() {
   const { phone } = useRuntime();
-  useEffect(() => phone.watchBluetooth(), [phone]);
+  const foreground = usePhoneState('foreground');
+  // iOS mounts the screens even when it starts the app for the background task.
+  useEffect(() => {
+    if (foreground) phone.watchBluetooth();
+  }, [phone, foreground]);
   const status = usePhoneState('bluetooth');
   return {
     status,

@@ -104,7 +104,9 @@ test.each([
   await world.launch();
   expect(statusOf(world)).toBe('unreadable');
   get.mockRestore();
-  await settle(world.runtime.ready());
+  for (const foreground of [false, true])
+    world.runtime.phone.store.setState({ foreground });
+  await pass(0);
   expect(statusOf(world)).toBe('signedIn');
 });
 

@@ -95,20 +95,26 @@ function createRuntime(ports: Ports) {
   }
   let started = start();
 
+  /** Resolves once storage is read. After a failed read, it tries again. */
+  async function ready() {
+    if (store.getState().status === 'unreadable') {
+      show({ status: 'starting' });
+      started = start();
+    }
+    await started;
+    return store.getState().signedIn;
+  }
+  // A start in the background may have met a locked phone.
+  phone.store.subscribe((now, before) => {
+    if (now.foreground && !before.foreground) void ready();
+  });
+
   return {
     phone,
     store,
     requestCode: anonymous.requestCode,
 
-    /** Resolves once storage is read. After a failed read, it tries again. */
-    async ready() {
-      if (store.getState().status === 'unreadable') {
-        show({ status: 'starting' });
-        started = start();
-      }
-      await started;
-      return store.getState().signedIn;
-    },
+    ready,
 
     startAfresh: () => show({ status: 'signedOut' }),
 
