@@ -6,6 +6,7 @@ import { Button } from './Button';
 import { controlStyle, Field, type FieldProps } from './Field';
 import { Icon } from './Icon';
 import { OptionRow, type Option } from './OptionRow';
+import { Text } from './Text';
 import { colors, radius, spacing, typography } from './tokens';
 
 interface PickerProps<Value> extends FieldProps {
@@ -64,6 +65,11 @@ export function Picker<Value extends string>({
         flatListProps={{
           role: 'group',
           accessibilityLabel: field.label,
+          ListHeaderComponent: (
+            <Text variant="heading" style={styles.title}>
+              {field.label}
+            </Text>
+          ),
           ListFooterComponent: multiple ? (
             <Button variant="quiet" label={t('common.done')} onPress={close} />
           ) : null,
@@ -97,9 +103,14 @@ export function Select<Value extends string>({
 
 const styles = StyleSheet.create({
   summary: { ...typography.body, color: colors.text, paddingVertical: 11 },
+  title: { padding: spacing.md },
   list: {
+    // On a large screen the library would squeeze it in below the field.
+    position: 'absolute',
+    top: '15%',
+    alignSelf: 'center',
     width: 288,
-    maxHeight: '80%',
+    maxHeight: '70%',
     borderRadius: radius.card,
     padding: spacing.xs,
   },
