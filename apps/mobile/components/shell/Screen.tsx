@@ -7,6 +7,7 @@ import {
   RefreshControl,
   ScrollView,
   StyleSheet,
+  View,
   type FlatListProps,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -62,7 +63,9 @@ export function Screen({
 }: ScrollProps & { children: ReactNode }) {
   return (
     <AboveKeyboard>
-      <ScrollView {...useScrollProps(scroll)}>{children}</ScrollView>
+      <ScrollView {...useScrollProps(scroll)}>
+        <Column>{children}</Column>
+      </ScrollView>
     </AboveKeyboard>
   );
 }
@@ -83,6 +86,11 @@ export interface ListScreenProps<Item>
   footer?: ReactNode;
 }
 
+// Not `gap`: a list that finds no row at its scroll offset draws them all.
+function Separator() {
+  return <View style={styles.separator} />;
+}
+
 /** A screen that draws only the rows near the view. */
 export function ListScreen<Item>({
   header,
@@ -97,9 +105,10 @@ export function ListScreen<Item>({
         {...useScrollProps({ onRefresh })}
         {...list}
         windowSize={7}
-        ListHeaderComponent={<Column>{header}</Column>}
+        ItemSeparatorComponent={Separator}
+        ListHeaderComponent={<Column style={styles.header}>{header}</Column>}
         ListEmptyComponent={empty}
-        ListFooterComponent={<Column>{footer}</Column>}
+        ListFooterComponent={<Column style={styles.separator}>{footer}</Column>}
       />
     </AboveKeyboard>
   );
@@ -107,8 +116,9 @@ export function ListScreen<Item>({
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
+  header: { paddingBottom: spacing.md },
+  separator: { paddingTop: spacing.md },
   content: {
-    gap: spacing.md,
     paddingHorizontal: spacing.edge,
     paddingTop: spacing.xs,
   },
