@@ -97,6 +97,13 @@ for (const viewport of [
       await phone.tap('Create site');
       await phone.tap(/^WWW/);
       await inspect(phone, 'home-empty', 'No gates yet');
+      await phone.page.addInitScript(() => {
+        Storage.prototype.getItem = () => {
+          throw new Error('Locked');
+        };
+      });
+      await phone.launch();
+      await inspect(phone, 'storage-unreadable', /Could not read/);
     });
 
     test('at the gate', async ({ phone, site }) => {
