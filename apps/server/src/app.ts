@@ -22,7 +22,6 @@ export function createApp(
   return express()
     .set('trust proxy', proxies)
     .disable('etag')
-    .disable('x-powered-by')
     .use(logRequests(context.log), helmet(), (_request, response, next) => {
       response.setHeader('Cache-Control', 'no-store');
       next();

@@ -1,6 +1,13 @@
 import { t } from '@liftbar/i18n';
 import { Refusal, type MemberPatch, type Membership } from '@liftbar/types';
-import { forbidFor, outranks, requireRight, roleMay, whyNot } from './rights';
+import {
+  forbidFor,
+  outranks,
+  requireRight,
+  rightOver,
+  roleMay,
+  whyNot,
+} from './rights';
 import { coversGate, stateAt, type Terms } from './standing';
 import { checkTerms, defaultMode } from './terms';
 
@@ -14,8 +21,7 @@ export interface Change {
 
 /** Why the actor may neither change nor remove the target, or null. */
 export function whyUntouchable({ actor, target, ownerId, now }: Change) {
-  const isGuest = target.role === 'temporary';
-  const barred = whyNot(actor, isGuest ? 'inviteGuests' : 'manageMembers', now);
+  const barred = whyNot(actor, rightOver(target.role), now);
   if (barred) return barred;
   if (target.accountId === actor.accountId) return t('refusal.ownMembership');
   if (target.accountId === ownerId) return t('refusal.founder');

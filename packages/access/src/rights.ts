@@ -18,6 +18,10 @@ export type Right = keyof typeof HOLDERS;
 export const roleMay = (role: Role, right: Right) =>
   HOLDERS[right].some((holder) => holder === role);
 
+/** What it takes to add, change or remove a member of this role. */
+export const rightOver = (role: Role): Right =>
+  role === 'temporary' ? 'inviteGuests' : 'manageMembers';
+
 export const outranks = (role: Role, other: Role) =>
   ROLES.indexOf(role) < ROLES.indexOf(other);
 

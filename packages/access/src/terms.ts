@@ -1,6 +1,6 @@
 import { t } from '@liftbar/i18n';
 import { Refusal, ROLES, type NewMember, type Role } from '@liftbar/types';
-import { forbidFor, outranks, requireRight } from './rights';
+import { forbidFor, outranks, requireRight, rightOver } from './rights';
 import { coversGate, endOf, startOf, type Terms } from './standing';
 
 const WINDOW_MAX_DAYS = 30;
@@ -32,7 +32,7 @@ export function checkTerms(
   now: number
 ) {
   const isGuest = terms.role === 'temporary';
-  requireRight(actor, isGuest ? 'inviteGuests' : 'manageMembers', now);
+  requireRight(actor, rightOver(terms.role), now);
   if (outranks(terms.role, actor.role)) forbidFor(t('refusal.roleTooHigh'));
   if (isGuest === (terms.mode === 'permanent')) {
     const reason = t(isGuest ? 'invalid.guestMode' : 'invalid.memberMode');

@@ -2,7 +2,6 @@ import type { ErrorBody } from '@liftbar/types';
 
 /** Our own API answered, and said no. */
 export class ApiError extends Error {
-  readonly code: string;
   readonly field?: string;
 
   constructor(
@@ -10,7 +9,6 @@ export class ApiError extends Error {
     error: ErrorBody['error']
   ) {
     super(error.reason ?? error.message);
-    this.code = error.code;
     this.field = error.field;
   }
 }

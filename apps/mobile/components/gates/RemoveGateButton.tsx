@@ -13,12 +13,12 @@ export function RemoveGateButton({ gate }: { gate: Gate }) {
   const { t } = useTranslation();
   const signedIn = useSignedIn();
   const navigation = useNavigation();
-  const { removals, access } = signedIn;
+  const { removals } = signedIn;
 
   async function removeWipedGate() {
     if (navigation.isFocused()) navigation.goBack();
     await removals.remember(gate.id);
-    await removals.finish(access.refresh);
+    await removals.finish();
     const isWaiting = removals.store.getState().gateIds.includes(gate.id);
     showToast({
       tone: 'success',

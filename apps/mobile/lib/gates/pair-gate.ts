@@ -29,7 +29,7 @@ export async function pairGate(
 ): Promise<PairingOutcome> {
   const { phone, api, access, removals } = services;
   // This very module may still be on the server's books.
-  await removals.finish(access.refresh);
+  await removals.finish();
 
   const proven = await phone.visit(request.moduleId, async (link) => {
     const offer = await relay(link, 'offer');

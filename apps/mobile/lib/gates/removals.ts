@@ -11,7 +11,8 @@ const isFinal = (error: unknown) =>
 export function createRemovals(
   phone: Phone,
   api: ApiClient,
-  accountId: string
+  accountId: string,
+  refresh: () => Promise<boolean>
 ) {
   const prefix = STORED.removals(accountId);
   const store = createStore<{ gateIds: string[] }>(() => ({ gateIds: [] }));
@@ -34,7 +35,7 @@ export function createRemovals(
     },
 
     /** Never fails. A gate stays hidden until `refresh` has dropped it. */
-    async finish(refresh: () => Promise<boolean>) {
+    async finish() {
       for (const gateId of store.getState().gateIds) {
         const settled = await api.removeGate(gateId).then(() => true, isFinal);
         if (!settled || !(await refresh())) return;

@@ -12,12 +12,15 @@ export const createServices = (
   phone: Phone,
   api: ApiClient,
   accountId: string
-) => ({
-  phone,
-  api,
-  access: createAccessStore(phone, api, accountId),
-  events: createEventQueue(phone, api, accountId),
-  removals: createRemovals(phone, api, accountId),
-  /** By gate id: the revision that this phone has seen the module take. */
-  deliveries: createStore<Record<string, number>>(() => ({})),
-});
+) => {
+  const access = createAccessStore(phone, api, accountId);
+  return {
+    phone,
+    api,
+    access,
+    events: createEventQueue(phone, api, accountId),
+    removals: createRemovals(phone, api, accountId, access.refresh),
+    /** By gate id: the revision that this phone has seen the module take. */
+    deliveries: createStore<Record<string, number>>(() => ({})),
+  };
+};

@@ -21,11 +21,7 @@ export function startSync({ phone, access, events, removals }: Services) {
 
   /** Never fails. */
   async function sync() {
-    await Promise.all([
-      access.refresh(),
-      events.upload(),
-      removals.finish(access.refresh),
-    ]);
+    await Promise.all([access.refresh(), events.upload(), removals.finish()]);
     plan();
     retryMs = isBehind()
       ? Math.min(2 * retryMs, LAST_RETRY_MS)

@@ -18,19 +18,13 @@ import { iso, MINUTE } from '../time';
 import {
   gateColumns,
   gatesOfSite,
-  isActiveGate,
+  gateWithModule,
   requireFreeName,
 } from './rows';
 
 const ATTEMPT_LIFE_MS = 10 * MINUTE;
 
 const claimed = () => new Refusal('module_claimed', t('refusal.moduleClaimed'));
-
-const gateWithModule = (db: Queries, moduleId: string) =>
-  db
-    .select(gateColumns)
-    .from(gates)
-    .where(and(eq(gates.moduleId, moduleId), isActiveGate));
 
 async function requireRoomFor(scope: SiteScope, name: string) {
   const others = await gatesOfSite(scope);

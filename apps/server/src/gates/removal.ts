@@ -6,15 +6,16 @@ import {
   type Database,
   type Queries,
 } from '@liftbar/db';
+import type { Gate } from '@liftbar/types';
 import { and, arrayContains, eq, sql } from 'drizzle-orm';
 import { recordServerEvent } from '../events/record';
 import { isListed } from '../members/rows';
 import { lockSite, type SiteScope } from '../sites/scope';
-import { isActiveGate } from './rows';
+import { gateWithModule } from './rows';
 import { requireGate } from './scope';
 
 /** The gate keeps its history and loses its key. */
-async function retire(tx: Queries, { id, siteId }: typeof gates.$inferSelect) {
+async function retire(tx: Queries, { id, siteId }: Gate) {
   await tx
     .update(gates)
     .set({ state: 'removed', encryptedKey: Buffer.alloc(0), bars: [] })
@@ -40,10 +41,7 @@ export async function removeGate(scope: SiteScope, gateId: string) {
 /** Frees a lost or dead unit's id. Returns the gate that had it. */
 export const releaseModule = (db: Database, moduleId: string) =>
   inTransaction(db, async (tx) => {
-    const [gate] = await tx
-      .select()
-      .from(gates)
-      .where(and(eq(gates.moduleId, moduleId), isActiveGate));
+    const [gate] = await gateWithModule(tx, moduleId);
     if (gate) {
       await lockSite(tx, gate.siteId);
       await retire(tx, gate);

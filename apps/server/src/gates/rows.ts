@@ -1,4 +1,4 @@
-import { gates, memberships } from '@liftbar/db';
+import { gates, memberships, type Queries } from '@liftbar/db';
 import { t } from '@liftbar/i18n';
 import { foldName, Refusal } from '@liftbar/types';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
@@ -13,6 +13,12 @@ export const isGateOfMember = and(
   eq(gates.siteId, memberships.siteId),
   isActiveGate
 );
+
+export const gateWithModule = (db: Queries, moduleId: string) =>
+  db
+    .select(gateColumns)
+    .from(gates)
+    .where(and(eq(gates.moduleId, moduleId), isActiveGate));
 
 export const gatesOfSite = ({ db, site }: SiteScope) =>
   db
